@@ -1,0 +1,5 @@
+export * from './device';
+export * from './errors';
+export * from './identifiers';
+export * from './sign-in';
+export * from './staff';

@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './import';
+export * from './legacy-account';

@@ -1,0 +1,3 @@
+export * from './access-labels';
+export * from './log';
+export * from './log-layouts';

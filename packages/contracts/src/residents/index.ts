@@ -1,0 +1,5 @@
+export * from './events';
+export * from './management';
+export * from './profile';
+export * from './registration';
+export * from './resident';
