@@ -1,0 +1,5 @@
+export * from './brand';
+export * from './colors';
+export * from './layout';
+export * from './motion';
+export * from './typography';
