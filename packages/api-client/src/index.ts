@@ -1,0 +1,12 @@
+export * from './calls/call-broadcaster';
+export * from './calls/call-viewer';
+export type { PeerConnection, PeerConnectionFactory } from './calls/peer-link';
+export * from './create-api-client';
+export * from './credentials';
+export * from './errors';
+export * from './open-request';
+export * from './queries';
+export * from './realtime-client';
+export type { QueryPath } from './schema-types';
+export type { UploadSource } from './send-multipart';
+export * from './token-session';
