@@ -1,0 +1,1 @@
+export { ApplicantLayout as default } from '../../src/features/navigation/applicant-layout';

@@ -1,0 +1,1 @@
+export { EditListingScreen as default } from '../../../../../src/features/market/form/listing-form';

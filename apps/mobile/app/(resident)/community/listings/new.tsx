@@ -1,0 +1,1 @@
+export { NewListingScreen as default } from '../../../../src/features/market/form/listing-form';

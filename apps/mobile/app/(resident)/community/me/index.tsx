@@ -1,0 +1,1 @@
+export { MyCommunityScreen as default } from '../../../../src/features/community/membership/my-community-screen';

@@ -1,0 +1,1 @@
+export { MyPostsScreen as default } from '../../../../src/features/community/membership/collection-screens';

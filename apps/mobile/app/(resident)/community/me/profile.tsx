@@ -1,0 +1,1 @@
+export { MemberProfileScreen as default } from '../../../../src/features/community/membership/member-profile-screen';

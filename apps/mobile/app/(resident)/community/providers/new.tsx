@@ -1,0 +1,1 @@
+export { NewProviderScreen as default } from '../../../../src/features/recommendations/new-provider-screen';

@@ -1,0 +1,1 @@
+export { RulesScreen as default } from '../../../src/features/community/membership/rules-screen';

@@ -1,0 +1,1 @@
+export { PartyScreen as default } from '../../../../src/features/passes/party/party-screen';

@@ -1,0 +1,1 @@
+export { WidgetSetupScreen as default } from '../../src/features/widgets/widget-setup-screen';

@@ -1,0 +1,9 @@
+/** Returns a function that starts each task once the previous one has settled. */
+export function createSerialRunner(): <Result>(task: () => Promise<Result>) => Promise<Result> {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(task, task);
+    previousTask = result;
+    return result;
+  };
+}

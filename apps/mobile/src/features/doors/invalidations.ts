@@ -1,0 +1,3 @@
+import type { InvalidationMap } from '@serambi/api-client';
+
+export const DOOR_INVALIDATIONS: InvalidationMap = { 'doors.updated': ['/doors'] };

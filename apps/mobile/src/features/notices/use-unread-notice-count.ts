@@ -1,0 +1,5 @@
+import { useNotices } from './queries';
+
+export function useUnreadNoticeCount(): number {
+  return useNotices().data?.pages[0]?.unreadCount ?? 0;
+}

@@ -1,0 +1,127 @@
+export const activity = {
+  filterLabel: 'Show',
+  filters: {
+    all: 'All',
+    door: 'Doors',
+    call: 'Calls',
+    pass: 'Passes',
+    guard_log: 'Security',
+  },
+  empty: {
+    all: {
+      title: 'Nothing has happened yet',
+      message: 'Your unit’s door openings, calls, visitors and deliveries will show here.',
+    },
+    door: {
+      title: 'No doors opened yet',
+      message: 'Tap a door on Home to open it.',
+    },
+    call: {
+      title: 'No calls yet',
+      message: 'When a visitor rings your unit from the intercom, it shows here.',
+    },
+    pass: {
+      title: 'No passes used yet',
+      message: 'Send a pass from the Passes tab, and see here when your visitor arrives.',
+    },
+    guard_log: {
+      title: 'Nothing from security yet',
+      message: 'Visitors and deliveries that the guards log for your unit show here.',
+    },
+  },
+  door: {
+    opened: {
+      you: 'You opened {{door}}',
+      named: '{{name}} opened {{door}}',
+      unnamed: '{{door}} was opened',
+    },
+    unlocked: {
+      you: 'You unlocked {{door}}',
+      named: '{{name}} unlocked {{door}}',
+      unnamed: '{{door}} was unlocked',
+    },
+    tried: {
+      you: 'You tried to open {{door}}',
+      named: '{{name}} tried to open {{door}}',
+      unnamed: 'Someone tried to open {{door}}',
+    },
+  },
+  pass: {
+    visitor: 'A visitor',
+    delivery: 'Your courier',
+    laterDoors: 'Then {{doors}}',
+    entered: {
+      door: '{{name}} came in at {{door}}',
+      lift: '{{name}} took {{door}}',
+      guardhouse: '{{name}} was let in by security',
+    },
+    tried: {
+      door: '{{name}} tried to come in at {{door}}',
+      lift: '{{name}} tried to take {{door}}',
+      guardhouse: '{{name}} was stopped at the guardhouse',
+    },
+  },
+  call: {
+    ringing: '{{panel}} is calling',
+    missed: 'Missed call from {{panel}}',
+    declined: 'Declined call from {{panel}}',
+    answered: {
+      you: 'You answered a call from {{panel}}',
+      named: '{{name}} answered a call from {{panel}}',
+      unnamed: 'A call from {{panel}} was answered',
+    },
+    door_opened: {
+      you: 'You let a caller in at {{panel}}',
+      named: '{{name}} let a caller in at {{panel}}',
+      unnamed: 'A caller was let in at {{panel}}',
+    },
+  },
+  guardLog: {
+    visitor: 'Security logged a visitor',
+    delivery: 'Security logged a delivery',
+  },
+  methods: {
+    app: 'From the app',
+    widget: 'From the widget',
+    call: 'During a call',
+    pass: 'With a pass',
+  },
+  reasons: {
+    request_expired: 'The connection was too slow',
+    unknown_code: 'The pass was not recognised',
+    revoked: 'The pass had been revoked',
+    feature_disabled: 'The estate had turned this off',
+    resident_not_approved: 'Not an approved resident',
+    unit_inactive: 'Your unit’s access was not active',
+    pass_paused: 'The pass was paused',
+    not_started: 'The pass had not started',
+    expired: 'The pass had expired',
+    door_not_allowed: 'No access to this door',
+    used_up: 'No entries were left',
+    duplicate_scan: 'The pass was scanned twice',
+    marked_offline: 'The door was offline',
+    agent_absent: 'The door was unreachable',
+    command_refused: 'The door did not open',
+    relay_failed: 'The lock did not release',
+    ack_timeout: 'The door did not confirm that it opened',
+  },
+  titles: {
+    door: 'Door opening',
+    pass: 'Pass use',
+    call: 'Intercom call',
+    guard_log: 'From security',
+    unknown: 'Activity',
+  },
+  fields: {
+    when: 'When',
+    where: 'Where',
+    who: 'Who',
+    how: 'How',
+    problem: 'What went wrong',
+    answeredBy: 'Answered by',
+    note: 'Guard’s note',
+  },
+  guardhouse: 'Guardhouse',
+  snapshot: 'Photo of the caller',
+  viewPass: 'View pass',
+} as const;

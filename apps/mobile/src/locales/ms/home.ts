@@ -1,0 +1,10 @@
+import type { home as source } from '../en/home';
+import type { Translation } from '../translation';
+
+export const home: Translation<typeof source> = {
+  greeting: {
+    morning: 'Selamat pagi',
+    afternoon: 'Selamat petang',
+    evening: 'Selamat malam',
+  },
+};

@@ -1,0 +1,102 @@
+import type { account as source } from '../en/account';
+import type { Translation } from '../translation';
+
+export const account: Translation<typeof source> = {
+  title: '账户',
+  version: 'Serambi {{version}}',
+  profile: {
+    title: '个人资料',
+    changePhoto: '更换照片',
+    addPhoto: '添加照片',
+    photo: '头像',
+    takePhoto: '拍照',
+    choosePhoto: '从相册选择',
+    removePhoto: '移除照片',
+    photoSaved: '照片已更新',
+    saved: '个人资料已保存',
+    signInDetails: '登录方式',
+    mobileHint: '如需更改号码，请联系管理处',
+  },
+  email: {
+    title: '电邮',
+    confirm: '确认您的电邮',
+    add: '添加电邮',
+    confirmed: '电邮已确认',
+    message: '确认电邮后，除了手机号码，您也可以用电邮登录。',
+    changeMessage: '此电邮已确认。如需更改，请输入新电邮，我们会发送验证码。',
+  },
+  notLoaded: {
+    household: '住户成员尚未加载',
+    settings: '设置尚未加载',
+    devices: '设备尚未加载',
+  },
+  unit: {
+    title: '我的单位',
+    accessStatus: '门禁状态',
+    status: {
+      active: '正常',
+      suspended: '已暂停',
+      pending: '待启用',
+    },
+    you: '您',
+  },
+  notifications: {
+    title: '通知',
+    blocked: 'Serambi 的通知已关闭，您可能会错过访客呼叫。',
+    categories: {
+      calls: '呼叫',
+      notices: '通告',
+      visitorsDeliveries: '访客与送货',
+      passUsed: '通行证使用',
+      community: '社区',
+      account: '账户',
+    },
+    descriptions: {
+      calls: '关闭后，仅在应用打开时响铃',
+      notices: '管理处发布通告时',
+      visitorsDeliveries: '保安为您的单位登记时',
+      passUsed: '您的访客抵达时',
+    },
+  },
+  security: {
+    title: '安全',
+    biometric: '指纹登录',
+    biometricHint: '启动 Serambi 时验证指纹或面容',
+    biometricPrompt: '开启指纹登录',
+    notEnrolled: '请先在手机设置中添加指纹或面容。',
+    notRecognized: '无法识别，指纹登录仍未开启。',
+  },
+  devices: {
+    current: '本设备',
+    lastSeen: '上次使用：{{time}}',
+    showMore: '显示更多设备',
+    revoke: '退出其他设备',
+    revokeTitle: '退出其他设备？',
+    revokeMessage: '其他设备上的应用和小组件将停止工作，直到您在该设备重新登录。',
+    revokeConfirm: '全部退出',
+    revoked: '其他设备已退出登录',
+  },
+  preferences: {
+    title: '显示',
+    appearance: '外观',
+    language: '语言',
+    system: '跟随手机',
+    light: '浅色',
+    dark: '深色',
+  },
+  data: {
+    title: '您的资料',
+    download: '下载我的资料',
+    delete: '申请删除资料',
+    deleteTitle: '删除账户和资料？',
+    deleteMessage:
+      '账户将立即关闭：您将无法开门或接听呼叫，通行证会失效，社区内容会被隐藏。资料将在 30 天内删除。',
+    deleteAcknowledgement: '我明白此操作无法撤销',
+    deleteConfirm: '删除我的资料',
+  },
+  signOut: {
+    action: '退出登录',
+    title: '在这部手机上退出登录？',
+    message: '这部手机将不再为访客响铃，也无法开门。再次登录需要验证码。',
+  },
+};

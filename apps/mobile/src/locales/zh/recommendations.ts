@@ -1,0 +1,55 @@
+import type { recommendations as source } from '../en/recommendations';
+import type { Translation } from '../translation';
+
+export const recommendations: Translation<typeof source> = {
+  title: '推荐',
+  households_one: '{{count}} 户推荐',
+  households_other: '{{count}} 户推荐',
+  quote: '“{{note}}”',
+  recommend: '推荐',
+  recommendToo: '我也推荐',
+  call: '致电',
+  createPass: '创建访客通行证',
+  notes: '邻居怎么说',
+  allCategories: '全部',
+  categories: {
+    aircon: '冷气',
+    plumbing: '水管',
+    electrical: '电工',
+    handyman: '家居维修',
+    cleaning: '清洁',
+    renovation: '装修',
+    moving: '搬家',
+    pest_control: '灭虫',
+    tuition: '补习',
+    health: '健康',
+    pets: '宠物',
+    food: '餐饮',
+    other: '其他',
+  },
+  empty: {
+    title: '这里还没有推荐',
+    message: '推荐您信赖的商家，或向邻居提问，回答会收录在这里。',
+    action: '问问邻居',
+  },
+  form: {
+    title: '推荐商家',
+    name: '商家名称',
+    phone: '商家电话',
+    phoneHint: '请填写对外的业务电话，不要填私人号码。',
+    category: '类别',
+    merged: '这个号码已登记为 {{name}}，您的推荐已加在那里。',
+  },
+  note: { title: '推荐 {{name}}', label: '您的评语', hint: '选填。他们做了什么？费用多少？' },
+  picker: {
+    search: '搜索商家',
+    empty: '还没有这样的商家，添加您想推荐的吧。',
+    add: '添加新商家',
+    attach: '加入我的回复',
+  },
+  fieldErrors: {
+    name_required: '请输入商家名称',
+    category_required: '请选择类别',
+  },
+  errors: { daily_recommendation_limit: '每天最多添加 {{limit}} 个推荐，请明天再试。' },
+};
