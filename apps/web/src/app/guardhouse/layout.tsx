@@ -1,0 +1,1 @@
+export { GuardhouseLayout as default } from '../../features/shell/guardhouse-layout';

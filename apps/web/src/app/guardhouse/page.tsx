@@ -1,0 +1,3 @@
+export { GuardhousePage as default } from '../../features/guardhouse/guardhouse-page';
+
+export const metadata = { title: 'Guardhouse' };

@@ -1,0 +1,3 @@
+export { ApprovalsPage as default } from '../../../features/residents/approvals-page';
+
+export const metadata = { title: 'Approvals' };

@@ -1,0 +1,3 @@
+export { DevicesPage as default } from '../../../features/doors/devices/devices-page';
+
+export const metadata = { title: 'Devices' };

@@ -1,0 +1,3 @@
+export { DoorsPage as default } from '../../../features/doors/doors-page';
+
+export const metadata = { title: 'Doors' };

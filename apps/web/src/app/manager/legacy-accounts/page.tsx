@@ -1,0 +1,3 @@
+export { LegacyAccountsPage as default } from '../../../features/imports/legacy-accounts-page';
+
+export const metadata = { title: 'Earlier-app accounts' };

@@ -1,0 +1,3 @@
+export { LogsPage as default } from '../../../features/logs/log-pages';
+
+export const metadata = { title: 'Logs' };

@@ -1,0 +1,3 @@
+export { NoticesPage as default } from '../../../features/notices/notices-page';
+
+export const metadata = { title: 'Notices' };

@@ -1,0 +1,3 @@
+export { DashboardPage as default } from '../../features/dashboard/dashboard-page';
+
+export const metadata = { title: 'Dashboard' };

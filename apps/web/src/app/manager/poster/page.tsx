@@ -1,0 +1,3 @@
+export { PosterPage as default } from '../../../features/poster/poster-page';
+
+export const metadata = { title: 'Registration poster' };

@@ -1,0 +1,3 @@
+export { SettingsPage as default } from '../../../features/settings/settings-page';
+
+export const metadata = { title: 'Settings' };

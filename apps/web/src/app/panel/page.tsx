@@ -1,0 +1,3 @@
+export { PanelPage as default } from '../../features/panel/panel-page';
+
+export const metadata = { title: 'Intercom', appleWebApp: { capable: true } };
