@@ -1,0 +1,5 @@
+import { buildClients } from './client-builds';
+
+export default async function prepareClients() {
+  if (!process.env.E2E_DEV_PORT) await buildClients();
+}
