@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.spec.ts',
+  globalSetup: '../e2e/support/global-setup.ts',
+});
