@@ -1,11 +1,12 @@
 import type { ModerationCase } from '@serambi/contracts/community';
-import { Avatar, Badge, type BadgeProps, Button, Card, Summary } from '@serambi/ui-web';
+import { Badge, type BadgeProps, Button, Card } from '@serambi/ui-web';
 import { Check, Eye, EyeOff, Trash2, TriangleAlert } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useAction } from '../../common/api/use-action';
 import { formatDateTime } from '../../common/format';
 import { CaseReasons } from './case-reasons';
-import { formatIdentity, MODERATION_ERROR_MESSAGES, TARGET_LABELS } from './moderation-labels';
+import { MemberSummary } from './member-summary';
+import { MODERATION_ERROR_MESSAGES, TARGET_LABELS } from './moderation-labels';
 import { useDecisionRequest } from './moderation-requests';
 import { SnapshotView } from './snapshot-view';
 
@@ -39,11 +40,7 @@ export function CaseCard({ moderationCase, onRemove }: CaseCardProps): ReactElem
     <article aria-label={title}>
       <Card className={isUrgent ? 'border-accent' : undefined}>
         <div className="flex flex-wrap items-start justify-between gap-3">
-          <Summary
-            leading={<Avatar name={author.displayName} />}
-            title={<h2>{title}</h2>}
-            detail={formatIdentity(author)}
-          />
+          <MemberSummary member={author} title={<h2>{title}</h2>} />
           <div className="flex flex-wrap gap-2">
             {isUrgent && <Badge label="Urgent" tone="accent" icon={TriangleAlert} />}
             <Badge {...STATUS_BADGES[targetStatus]} />

@@ -1,9 +1,4 @@
-import type {
-  CommunityRule,
-  ModeratedMember,
-  ReportReason,
-  ReportTargetType,
-} from '@serambi/contracts/community';
+import type { CommunityRule, ReportReason, ReportTargetType } from '@serambi/contracts/community';
 import type { ErrorMessages } from '../../common/api/error-text';
 
 export const RULE_LABELS: Record<CommunityRule, string> = {
@@ -39,7 +34,3 @@ export const MODERATION_ERROR_MESSAGES: ErrorMessages = {
   case_already_decided: 'This has already been settled, by another manager or by its author.',
   action_not_undoable: 'This was already undone, or a later decision replaced it.',
 };
-
-export function formatIdentity({ residentName, unitLabel }: ModeratedMember): string {
-  return residentName ? `${residentName}, ${unitLabel}` : 'Moved out';
-}

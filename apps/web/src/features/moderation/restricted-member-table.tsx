@@ -1,5 +1,5 @@
 import type { RestrictedMember } from '@serambi/contracts/community';
-import { Avatar, Button, Summary, type TableColumn } from '@serambi/ui-web';
+import { Button, type TableColumn } from '@serambi/ui-web';
 import { UserCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { api } from '../../common/api/client';
@@ -7,19 +7,11 @@ import { PagedTable, tableQueryOptions } from '../../common/data/paged-table';
 import { formatDateTime } from '../../common/format';
 import { ActionDialog } from '../../common/forms/action-dialog';
 import { useDialog } from '../../common/forms/use-dialog';
-import { formatIdentity, RULE_LABELS } from './moderation-labels';
+import { MemberSummary } from './member-summary';
+import { RULE_LABELS } from './moderation-labels';
 
 const columns: TableColumn<RestrictedMember>[] = [
-  {
-    header: 'Member',
-    renderCell: (member) => (
-      <Summary
-        leading={<Avatar name={member.displayName} />}
-        title={member.displayName}
-        detail={formatIdentity(member)}
-      />
-    ),
-  },
+  { header: 'Member', renderCell: (member) => <MemberSummary member={member} /> },
   { header: 'Rule', renderCell: ({ rule }) => RULE_LABELS[rule] },
   { header: 'Can post again', renderCell: ({ endsAt }) => formatDateTime(endsAt) },
 ];
