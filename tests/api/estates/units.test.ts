@@ -62,6 +62,27 @@ test('units page in address order, and can be searched', async () => {
   expect((await listUnits({ status: 'suspended' })).items).toEqual([]);
 });
 
+test('a unit is found without its dash, and a leading zero excludes the block', async () => {
+  const client = api.createClient((await api.createEstate()).manager);
+  await client.post('/manager/units', { block: '512', number: '01-01' });
+
+  for (const [q, expectedNumbers] of [
+    ['1107', ['11-07']],
+    ['#1107', ['11-07']],
+    ['Blk 12 1107', ['11-07']],
+    ['14 1107', []],
+    ['0512', ['05-12']],
+    ['512', ['05-12', '01-01']],
+    ['Blk 512', ['01-01']],
+  ]) {
+    const { body } = await client.get(`/manager/units?${new URLSearchParams({ q })}`);
+    expect(
+      body.items.map(({ number }) => number),
+      q,
+    ).toEqual(expectedNumbers);
+  }
+});
+
 test('a suspension stops doors live, and only the household learns its reason', async () => {
   const { estateId, manager, owner, doors } = await api.createEstate();
   const client = api.createClient(manager);

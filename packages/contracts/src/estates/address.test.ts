@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parseBlock, parseUnitNumber } from './address';
+import { insertMissingDash, parseBlock, parseUnitNumber } from './address';
 
 test.each([
   ['#05-12', '05-12'],
@@ -17,6 +17,21 @@ test.each([
   ['05-12-26', null],
 ])('parseUnitNumber(%j) is %j', (input, expected) => {
   expect(parseUnitNumber(input)).toBe(expected);
+});
+
+test.each([
+  ['0512', '05-12'],
+  [' #1203 ', '12-03'],
+  ['# ０５１２', '05-12'],
+  ['512', '5-12'],
+  ['b102a', 'B1-02A'],
+  ['5-123', '5-123'],
+  ['051', '051'],
+  ['12345', '12345'],
+  ['five', 'five'],
+  ['', ''],
+])('insertMissingDash(%j) is %j', (text, expectedText) => {
+  expect(insertMissingDash(text)).toBe(expectedText);
 });
 
 test.each([

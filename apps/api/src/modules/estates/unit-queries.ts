@@ -1,5 +1,6 @@
 import { normalizeTypedText } from '@serambi/contracts/common';
 import {
+  insertMissingDash,
   parseBlock,
   parseUnitNumber,
   type UnitAddress,
@@ -13,8 +14,6 @@ import { estates, units } from './estates.tables';
 
 const BLOCK_AND_UNIT = /^((?:[A-Z]+\.?\s+)?\w+)[\s,#]+(B?\d.*)$/;
 const HYPHEN_AFTER_BLOCK = /[-/](?=#?B?\d+-\d)/;
-/** Without a leading zero, a `#` or a block, four digits are more likely a vehicle plate. */
-const UNHYPHENATED_FLOOR = /(^0\d|(?<=[\s#])\d\d)(?=\d\d$)/;
 
 export const unitColumns = {
   id: units.id,
@@ -53,23 +52,26 @@ export async function resolveUnitId(
   throw createFieldError('estateId', 'unknown_estate');
 }
 
-function matchUnitNumber(text: string): SQL {
-  const prefix = parseUnitNumber(text) ?? text.replace(/^#\s*/, '');
-  return like(units.number, `${escapeLikePattern(prefix)}%`);
+function matchUnitNumber(text: string, isDashRequired: boolean): SQL {
+  const unitNumber = parseUnitNumber(isDashRequired ? text : insertMissingDash(text));
+  return like(units.number, `${escapeLikePattern(unitNumber ?? text.replace(/^#\s*/, ''))}%`);
 }
 
-/** Matches a block, the start of a unit number, or both: `Blk 12`, `#05-`, `12-5-12`, `0512`. */
-export function buildUnitSearchFilter(query: string): SQL | undefined {
-  const text = normalizeTypedText(query)
-    .toUpperCase()
-    .replace(HYPHEN_AFTER_BLOCK, ' ')
-    .replace(UNHYPHENATED_FLOOR, '$1-');
+/** Matches a block, the start of a unit number, or both: `Blk 12`, `#05-`, `12-5-12`, `1203`. */
+export function buildUnitSearchFilter(
+  query: string,
+  { isDashRequired = false }: { isDashRequired?: boolean } = {},
+): SQL | undefined {
+  const text = normalizeTypedText(query).toUpperCase().replace(HYPHEN_AFTER_BLOCK, ' ');
   const [, blockText = '', numberText = ''] = BLOCK_AND_UNIT.exec(text) ?? [];
-  const onlyBlock = parseBlock(text);
+  // A leading zero starts a floor: `0512` is not block 512.
+  const onlyBlock = text.startsWith('0') ? null : parseBlock(text);
   const leadingBlock = parseBlock(blockText);
   return or(
-    matchUnitNumber(text),
+    matchUnitNumber(text, isDashRequired),
     onlyBlock ? eq(units.block, onlyBlock) : undefined,
-    leadingBlock ? and(eq(units.block, leadingBlock), matchUnitNumber(numberText)) : undefined,
+    leadingBlock
+      ? and(eq(units.block, leadingBlock), matchUnitNumber(numberText, isDashRequired))
+      : undefined,
   );
 }

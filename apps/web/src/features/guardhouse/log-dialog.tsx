@@ -1,11 +1,11 @@
 import { createIdempotencyHeaders } from '@serambi/api-client';
+import { insertMissingDash } from '@serambi/contracts/estates';
 import { createGuardLogSchema, type GuardLogType } from '@serambi/contracts/guard-logs';
 import { TextField } from '@serambi/ui-web';
 import { type ReactElement, useState } from 'react';
 import { api } from '../../common/api/client';
 import { FormDialog } from '../../common/forms/form-dialog';
 import { useApiForm } from '../../common/forms/use-api-form';
-import { insertMissingDash } from '../panel/unit-input';
 import { LOG_TYPES } from './log-types';
 
 export function LogDialog({

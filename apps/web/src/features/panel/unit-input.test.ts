@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { applyKey, formatKeys, getPlaceholder, insertMissingDash } from './unit-input';
+import { applyKey, formatKeys, getPlaceholder } from './unit-input';
 
 test.each([
   ['5', '5_-__'],
@@ -23,19 +23,4 @@ test.each([
   const keyNames = [...keys].map((key) => (key === '<' ? 'Backspace' : key));
   const unitNumber = formatKeys(keyNames.reduce(applyKey, ''));
   expect(unitNumber + getPlaceholder(unitNumber)).toBe(expectedText);
-});
-
-test.each([
-  ['0512', '05-12'],
-  [' #1203 ', '12-03'],
-  ['# ０５１２', '05-12'],
-  ['512', '5-12'],
-  ['b102a', 'B1-02A'],
-  ['5-123', '5-123'],
-  ['051', '051'],
-  ['12345', '12345'],
-  ['five', 'five'],
-  ['', ''],
-])('insertMissingDash(%j) is %j', (text, expectedText) => {
-  expect(insertMissingDash(text)).toBe(expectedText);
 });

@@ -1,10 +1,7 @@
-import { normalizeTypedText } from '@serambi/contracts/common';
+import { insertMissingDash } from '@serambi/contracts/estates';
 
 const MAX_KEY_COUNT = 8;
 const FLOOR_PATTERN = /^\w?\d$/;
-/** A floor without its leading zero, then a two-digit unit. */
-const SHORT_FLOOR_PATTERN = /^[1-9]\d\d[A-Z]?$/;
-const UNDASHED_UNIT_PATTERN = /^(?:[B\d]\d|[1-9])\d\d[A-Z]?$/;
 
 /** Applies one key of the keypad to the `keys` pressed so far. A dash can only follow the floor. */
 export function applyKey(keys: string, key: string): string {
@@ -16,15 +13,8 @@ export function applyKey(keys: string, key: string): string {
 
 /** Inserts the dash unless it was pressed: `512` is `5-12`, and `1203` is `12-03`. */
 export function formatKeys(keys: string): string {
-  const floorLength = SHORT_FLOOR_PATTERN.test(keys) ? 1 : 2;
-  if (keys.includes('-') || keys.length < floorLength) return keys;
-  return `${keys.slice(0, floorLength)}-${keys.slice(floorLength)}`;
-}
-
-/** Inserts the dash into a complete unit number such as `0512`. Other `text` is unchanged. */
-export function insertMissingDash(text: string): string {
-  const keys = normalizeTypedText(text).replace(/^#\s*/, '').toUpperCase();
-  return UNDASHED_UNIT_PATTERN.test(keys) ? formatKeys(keys) : text;
+  const unitNumber = insertMissingDash(keys);
+  return unitNumber.includes('-') ? unitNumber : keys.replace(/^../, '$&-');
 }
 
 /** The blanks that follow an incomplete `unitNumber`. */
