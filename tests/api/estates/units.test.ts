@@ -62,7 +62,7 @@ test('units page in address order, and can be searched', async () => {
   expect((await listUnits({ status: 'suspended' })).items).toEqual([]);
 });
 
-test('a unit is found without its dash, and a leading zero excludes the block', async () => {
+test('a unit is found without its dash, and is not confused with a block', async () => {
   const client = api.createClient((await api.createEstate()).manager);
   await client.post('/manager/units', { block: '512', number: '01-01' });
 
@@ -72,7 +72,10 @@ test('a unit is found without its dash, and a leading zero excludes the block', 
     ['Blk 12 1107', ['11-07']],
     ['14 1107', []],
     ['0512', ['05-12']],
-    ['512', ['05-12', '01-01']],
+    ['Unit 0512', ['05-12']],
+    ['#512', ['05-12']],
+    ['012', ['05-12', '11-07']],
+    ['512', ['01-01']],
     ['Blk 512', ['01-01']],
   ]) {
     const { body } = await client.get(`/manager/units?${new URLSearchParams({ q })}`);

@@ -54,6 +54,7 @@ test('the digits of a plate do not match a unit, unless a # or a block precedes 
   const platePass = await createPass({ plate: 'SBA1107G' });
   for (const query of ['1107', '１１０７'])
     expect((await lookUpPasses(guard, query)).items, query).toMatchObject([{ id: platePass.id }]);
+  expect((await lookUpPasses(guard, '512')).items).toEqual([]);
 });
 
 test('a search covers today only, while a code explains a pass of any day', async () => {

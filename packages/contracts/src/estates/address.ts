@@ -4,7 +4,7 @@ import { createParsedSchema, idSchema, normalizeTypedText } from '../common';
 const BLOCK_PREFIX = /^(?:(?:BLOCK|BLK|TOWER|TWR)\.?\s*)+/;
 const BLOCK = /^(?:0*(\d{1,4})\s*([A-Z]{0,2})|([A-Z][A-Z0-9]{0,11}))$/;
 const UNIT_NUMBER = /^(?:UNIT\s*)?(?:#\s*)?(B\d|\d{1,2})\s*-\s*(\d{1,5})\s*([A-Z]?)$/;
-const UNDASHED_UNIT_NUMBER = /^(?:#\s*)?([B\d]\d|[1-9])(\d\d[A-Z]?)$/;
+const UNDASHED_UNIT_NUMBER = /^(?:UNIT\s*)?(?:#\s*)?([B\d]\d|[1-9])(\d\d[A-Z]?)$/;
 
 /** `Blk 12a` becomes `12A`. */
 export function parseBlock(input: string): string | null {

@@ -14,6 +14,10 @@ import { estates, units } from './estates.tables';
 
 const BLOCK_AND_UNIT = /^((?:[A-Z]+\.?\s+)?\w+)[\s,#]+(B?\d.*)$/;
 const HYPHEN_AFTER_BLOCK = /[-/](?=#?B?\d+-\d)/;
+const BLOCK_NUMBER = /^[1-9]\d{0,2}[A-Z]?$/;
+const PLATE_NUMBER = /^[1-9]\d{0,3}[A-Z]?$/;
+/** `0512` is not block 512. */
+const ZERO_PADDED_UNIT_NUMBER = /^0\d{3}/;
 
 export const unitColumns = {
   id: units.id,
@@ -52,26 +56,30 @@ export async function resolveUnitId(
   throw createFieldError('estateId', 'unknown_estate');
 }
 
-function matchUnitNumber(text: string, isDashRequired: boolean): SQL {
-  const unitNumber = parseUnitNumber(isDashRequired ? text : insertMissingDash(text));
-  return like(units.number, `${escapeLikePattern(unitNumber ?? text.replace(/^#\s*/, ''))}%`);
+function matchUnitNumber(text: string): SQL {
+  const prefix = parseUnitNumber(text) ?? text.replace(/^#\s*/, '');
+  return like(units.number, `${escapeLikePattern(prefix)}%`);
 }
 
-/** Matches a block, the start of a unit number, or both: `Blk 12`, `#05-`, `12-5-12`, `1203`. */
+/**
+ * Matches a block, the start of a unit number, or both: `Blk 12`, `#05-`, `12-5-12`, `1203`.
+ * A bare `103` is a block, not unit 01-03. With `canBePlate`, a bare `1203` is not unit 12-03, so
+ * that a guard who looks up a vehicle is not shown another visitor's pass.
+ */
 export function buildUnitSearchFilter(
   query: string,
-  { isDashRequired = false }: { isDashRequired?: boolean } = {},
+  { canBePlate = false }: { canBePlate?: boolean } = {},
 ): SQL | undefined {
   const text = normalizeTypedText(query).toUpperCase().replace(HYPHEN_AFTER_BLOCK, ' ');
+  const isBlockOrPlate = (canBePlate ? PLATE_NUMBER : BLOCK_NUMBER).test(text);
   const [, blockText = '', numberText = ''] = BLOCK_AND_UNIT.exec(text) ?? [];
-  // A leading zero starts a floor: `0512` is not block 512.
-  const onlyBlock = text.startsWith('0') ? null : parseBlock(text);
+  const onlyBlock = ZERO_PADDED_UNIT_NUMBER.test(text) ? null : parseBlock(text);
   const leadingBlock = parseBlock(blockText);
   return or(
-    matchUnitNumber(text, isDashRequired),
+    matchUnitNumber(isBlockOrPlate ? text : insertMissingDash(text)),
     onlyBlock ? eq(units.block, onlyBlock) : undefined,
     leadingBlock
-      ? and(eq(units.block, leadingBlock), matchUnitNumber(numberText, isDashRequired))
+      ? and(eq(units.block, leadingBlock), matchUnitNumber(insertMissingDash(numberText)))
       : undefined,
   );
 }

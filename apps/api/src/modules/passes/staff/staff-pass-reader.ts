@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { normalizeTypedText } from '@serambi/contracts/common';
 import { decideAdmission, type StaffPass } from '@serambi/contracts/passes';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { StaffActor } from '../../../common/access/actor';
@@ -12,9 +11,6 @@ import { residents } from '../../residents/residents.tables';
 import { passFieldColumns, toPassFields } from '../pass-views';
 import { passes, passGroups } from '../passes.tables';
 import { buildSearchFilter } from '../search-terms';
-
-/** A plate without its prefix: the number, and possibly the checksum letter. */
-const PLATE_NUMBER = /^[1-9]\d{0,3}[A-Z]?$/i;
 
 interface PassRange {
   orderBy: SQL[];
@@ -84,13 +80,11 @@ export class StaffPassReader {
 
   /** Matches a visitor's name, a party's title, a plate or a unit. */
   async buildQueryFilter({ estateId }: StaffActor, query: string): Promise<SQL | undefined> {
-    // A search for plate 1203 must not open the pass of a visitor to unit #12-03.
-    const isDashRequired = PLATE_NUMBER.test(normalizeTypedText(query));
     // Known ids let the planner combine two indexes of passes, which a join or a subquery would not.
     const matchingUnits = await this.database.db
       .select({ id: units.id })
       .from(units)
-      .where(and(eq(units.estateId, estateId), buildUnitSearchFilter(query, { isDashRequired })));
+      .where(and(eq(units.estateId, estateId), buildUnitSearchFilter(query, { canBePlate: true })));
     return or(
       buildSearchFilter(query),
       inArray(
