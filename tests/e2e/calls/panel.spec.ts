@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { RING_DURATION_MS } from '@serambi/contracts/calls';
 import { createPassInputs } from '../../support/pass-inputs';
 import { expectAccessible } from '../support/accessibility';
-import { pressButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import {
   callUnit,
   expectAudioReceived,
@@ -39,7 +39,10 @@ test('a panel pairs, dials letters, shows no answer and busy, and is revoked', a
   await callUnit(panel, '2A', 'B103');
   await expect(panel.getByText(/no such unit/)).toBeVisible();
   await Promise.all([expectAccessible(panel), expectNoOverflow(panel)]);
-  for (const key of ['Delete', '2', 'C', 'Call']) await pressButton(panel, key);
+  for (const key of ['Delete', 'Delete', '2']) await pressButton(panel, key);
+  await expect(panel.getByLabel('Unit number')).toHaveText('#B1-2_');
+  await expect(getButton(panel, 'Call')).toBeDisabled();
+  for (const key of ['Delete', '0', '2', 'C', 'Call']) await pressButton(panel, key);
   await expect(panel.getByText('Blk 2A #B1-02C')).toBeVisible();
   await Promise.all([clock.advanceBy(RING_DURATION_MS), expectHeading(panel, 'No answer')]);
 

@@ -36,6 +36,8 @@ interface DialViewProps {
 
 export function DialView({ block, keys, onKeyPress, onCall, onBack }: DialViewProps): ReactElement {
   const unitNumber = formatKeys(keys);
+  const placeholder = getPlaceholder(unitNumber);
+  const isComplete = placeholder === '' && parseUnitNumber(unitNumber) !== null;
   const { mutate, isPending, error, variables } = useMutation({ mutationFn: onCall });
   const renderKey = (key: string): ReactElement => (
     <KeyButton
@@ -62,7 +64,7 @@ export function DialView({ block, keys, onKeyPress, onCall, onBack }: DialViewPr
         <span className="text-secondary">#</span>
         {unitNumber}
         <span aria-hidden className="font-normal text-input-border">
-          {getPlaceholder(unitNumber)}
+          {placeholder}
         </span>
       </output>
       <div className="grid grid-cols-3 gap-[clamp(0.375rem,1.1cqh,0.75rem)]">
@@ -76,7 +78,7 @@ export function DialView({ block, keys, onKeyPress, onCall, onBack }: DialViewPr
       <KeyButton
         variant="primary"
         icon={Phone}
-        disabled={!parseUnitNumber(unitNumber)}
+        disabled={!isComplete}
         isLoading={isPending}
         onClick={() => mutate({ block: block.name, unitNumber })}
       >
