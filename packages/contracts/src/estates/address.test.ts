@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { insertMissingDash, parseBlock, parseUnitNumber } from './address';
+import { insertMissingDash, parseBlock, parseUnitNumber, unitNumberSchema } from './address';
 
 test.each([
   ['#05-12', '05-12'],
@@ -33,6 +33,11 @@ test.each([
   ['', ''],
 ])('insertMissingDash(%j) is %j', (text, expectedText) => {
   expect(insertMissingDash(text)).toBe(expectedText);
+});
+
+test('unitNumberSchema accepts a complete number without its dash, but not a partial one', () => {
+  expect(unitNumberSchema.parse('1203')).toBe('12-03');
+  expect(unitNumberSchema.safeParse('051').success).toBe(false);
 });
 
 test.each([

@@ -27,7 +27,10 @@ export function insertMissingDash(input: string): string {
 }
 
 export const blockSchema = createParsedSchema(parseBlock, 'invalid_block');
-export const unitNumberSchema = createParsedSchema(parseUnitNumber, 'invalid_unit_number');
+export const unitNumberSchema = createParsedSchema(
+  (input) => parseUnitNumber(insertMissingDash(input)),
+  'invalid_unit_number',
+);
 
 export const unitAddressSchema = z.object({
   estateId: idSchema,

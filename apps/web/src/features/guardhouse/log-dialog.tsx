@@ -1,5 +1,4 @@
 import { createIdempotencyHeaders } from '@serambi/api-client';
-import { insertMissingDash } from '@serambi/contracts/estates';
 import { createGuardLogSchema, type GuardLogType } from '@serambi/contracts/guard-logs';
 import { TextField } from '@serambi/ui-web';
 import { type ReactElement, useState } from 'react';
@@ -45,7 +44,7 @@ export function LogDialog({
           label="Unit"
           placeholder="05-12"
           autoComplete="off"
-          {...form.getFieldProps('unitNumber', { setValueAs: insertMissingDash })}
+          {...form.getFieldProps('unitNumber')}
         />
       </div>
       <TextField
