@@ -45,13 +45,13 @@ test('a guard finds a pass by code, short code, name, unit or plate, and nothing
   expect(await countEvents()).toBe(0);
 });
 
-test('the digits of a plate do not match a unit, unless a # or a block precedes them', async () => {
+test('a plate and a unit with the same digits are not confused', async () => {
   const { estate, guard, createPass } = await createPassScenario(api);
+  const platePass = await createPass({ plate: 'SBA1107G' });
   const unitPass = await createPass({}, api.createClient(estate.neighbors[1]));
 
-  for (const query of ['#1107', '12 1107'])
+  for (const query of ['#1107', '11-07', '12 1107'])
     expect((await lookUpPasses(guard, query)).items, query).toMatchObject([{ id: unitPass.id }]);
-  const platePass = await createPass({ plate: 'SBA1107G' });
   for (const query of ['1107', '１１０７'])
     expect((await lookUpPasses(guard, query)).items, query).toMatchObject([{ id: platePass.id }]);
   expect((await lookUpPasses(guard, '512')).items).toEqual([]);

@@ -5,6 +5,7 @@ import {
   parseUnitNumber,
   type UnitAddress,
   type UnitInput,
+  unitNumberSchema,
 } from '@serambi/contracts/estates';
 import { and, eq, like, or, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../common/database/database';
@@ -82,4 +83,10 @@ export function buildUnitSearchFilter(
       ? and(eq(units.block, leadingBlock), matchUnitNumber(insertMissingDash(numberText)))
       : undefined,
   );
+}
+
+/** Whether `query` is a complete unit number that cannot be a plate: `#1203` or `12-03`. */
+export function isUnambiguousUnitNumber(query: string): boolean {
+  const text = normalizeTypedText(query).toUpperCase();
+  return !PLATE_NUMBER.test(text) && unitNumberSchema.safeParse(text).success;
 }

@@ -6,7 +6,7 @@ import { Database } from '../../../common/database/database';
 import { requireFound } from '../../../common/errors/problem-error';
 import { Clock } from '../../../ports';
 import { units } from '../../estates/estates.tables';
-import { buildUnitSearchFilter } from '../../estates/unit-queries';
+import { buildUnitSearchFilter, isUnambiguousUnitNumber } from '../../estates/unit-queries';
 import { residents } from '../../residents/residents.tables';
 import { passFieldColumns, toPassFields } from '../pass-views';
 import { passes, passGroups } from '../passes.tables';
@@ -86,7 +86,7 @@ export class StaffPassReader {
       .from(units)
       .where(and(eq(units.estateId, estateId), buildUnitSearchFilter(query, { canBePlate: true })));
     return or(
-      buildSearchFilter(query),
+      isUnambiguousUnitNumber(query) ? undefined : buildSearchFilter(query),
       inArray(
         passes.unitId,
         matchingUnits.map((unit) => unit.id),
