@@ -66,7 +66,7 @@ test('a manager works through the moderation queue on a phone', async ({
   await dialog.getByLabel('No spam').check();
   await dialog.getByLabel('7 days').check();
   await dialog.getByRole('button', { name: 'Remove and pause' }).click();
-  await expect(page.getByText('Post removed')).toBeVisible();
+  await expect(page.getByText('Post removed, and posting paused')).toBeVisible();
   expect((await author.get(postPath)).body.moderation).toMatchObject({
     status: 'removed',
     rule: 'spam',

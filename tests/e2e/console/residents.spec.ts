@@ -13,7 +13,7 @@ test('applicants are approved one by one or in bulk, or rejected with a reason',
   const page = await openConsole(estate.manager);
   await page.getByRole('link', { name: '4 residents are waiting' }).click();
   const firstRow = page.getByRole('row', { name: 'Approve Aaron Koh' });
-  await expect(firstRow).toContainText('Marcus Lim · Tenant');
+  await expect(firstRow).toContainText('Marcus Lim (Tenant)');
   await expect(firstRow).toContainText(/Also applying: .*Bala Raj/);
 
   await page.getByRole('button', { name: 'Approve Aaron Koh' }).click();

@@ -14,7 +14,7 @@ export function MemberSummary({
 }: MemberSummaryProps): ReactElement {
   const identity = member.residentName ? (
     <>
-      {member.residentName}, <span className="whitespace-nowrap">{member.unitLabel}</span>
+      {member.residentName}, <span className="inline-block">{member.unitLabel}</span>
     </>
   ) : (
     'Moved out'

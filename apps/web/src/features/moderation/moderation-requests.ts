@@ -16,6 +16,11 @@ export function useUndo(): UseMutationResult<unknown, Error, string> {
   });
 }
 
+function formatOutcome(input: DecideCaseInput): string {
+  if (input.decision === 'keep') return 'kept';
+  return input.restrictionDays ? 'removed, and posting paused' : 'removed';
+}
+
 /** Returns a request that decides the case and confirms it in a toast with Undo. */
 export function useDecisionRequest({
   id,
@@ -27,7 +32,7 @@ export function useDecisionRequest({
       params: { path: { id } },
       body,
     });
-    toast.success(`${TARGET_LABELS[targetType]} ${body.decision === 'keep' ? 'kept' : 'removed'}`, {
+    toast.success(`${TARGET_LABELS[targetType]} ${formatOutcome(body)}`, {
       duration: UNDO_TOAST_DURATION_MS,
       action: data && { label: 'Undo', onClick: () => undo.mutate(data.id) },
     });

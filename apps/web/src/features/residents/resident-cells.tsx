@@ -43,7 +43,7 @@ export function HouseholdList({
         <li key={id}>
           {name}{' '}
           <span className="whitespace-nowrap text-caption text-secondary">
-            · {RESIDENT_ROLE_LABELS[role]}
+            ({RESIDENT_ROLE_LABELS[role]})
           </span>
         </li>
       ))}
