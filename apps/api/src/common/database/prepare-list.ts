@@ -24,7 +24,10 @@ function createRowMapper(columns: object, position = { index: 0 }): (values: unk
   if (isSQLWrapper(columns)) {
     const index = position.index++;
     if (!is(columns, PgTimestamp)) return (values) => values[index];
-    return (values) => values[index] && new Date(values[index] as Date | string);
+    return (values) => {
+      const value = values[index];
+      return typeof value === 'string' ? new Date(value) : value;
+    };
   }
   const fields = Object.entries(columns).map(([key, column]) => ({
     key,

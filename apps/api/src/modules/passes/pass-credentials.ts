@@ -15,6 +15,19 @@ type CredentialColumns = Pick<
   'codeHash' | 'linkTokenHash' | 'shortCodeHash' | 'encryptedCredentials'
 >;
 
+export type SharedCredentials = Pick<Pass, 'code' | 'shortCode' | 'url'>;
+
+type PassSecrets = Record<'code' | 'shortCode' | 'linkToken', string>;
+
+export function generateSecrets(): PassSecrets {
+  const bytes = randomBytes(2 * SECRET_BYTES);
+  const code = PASS_CODE_PREFIX + bytes.toString('hex', 0, SECRET_BYTES).toUpperCase();
+  // Chat apps drop a trailing - or _ from a link, so the token is hexadecimal.
+  const linkToken = bytes.toString('hex', SECRET_BYTES);
+  const shortCode = String(randomInt(10 ** SHORT_CODE_DIGITS)).padStart(SHORT_CODE_DIGITS, '0');
+  return { code, shortCode, linkToken };
+}
+
 /** Runs `saveCredentials` again when a short code that it generated is already in use. */
 export async function retryShortCodeCollision<Result>(
   saveCredentials: () => Promise<Result>,
@@ -37,12 +50,10 @@ export class PassCredentials {
     private readonly config: Config,
   ) {}
 
-  generateColumns(estateId: string): CredentialColumns {
-    const bytes = randomBytes(2 * SECRET_BYTES);
-    const code = PASS_CODE_PREFIX + bytes.toString('hex', 0, SECRET_BYTES).toUpperCase();
-    // Chat apps drop a trailing - or _ from a link, so the token is hexadecimal.
-    const linkToken = bytes.toString('hex', SECRET_BYTES);
-    const shortCode = String(randomInt(10 ** SHORT_CODE_DIGITS)).padStart(SHORT_CODE_DIGITS, '0');
+  generateColumns(
+    estateId: string,
+    { code, shortCode, linkToken }: PassSecrets = generateSecrets(),
+  ): CredentialColumns {
     return {
       codeHash: this.hashCode(code),
       linkTokenHash: this.hashLinkToken(linkToken),
@@ -51,11 +62,13 @@ export class PassCredentials {
     };
   }
 
-  decryptCredentials(
-    row: Pick<PassRow, 'encryptedCredentials'>,
-  ): Pick<Pass, 'code' | 'shortCode' | 'url'> {
+  decryptCredentials(row: Pick<PassRow, 'encryptedCredentials'>): SharedCredentials {
     const text = this.keyring.decryptText(row.encryptedCredentials);
     const [code, shortCode, linkToken] = text.split(' ') as [string, string, string];
+    return this.formatSecrets({ code, shortCode, linkToken });
+  }
+
+  formatSecrets({ code, shortCode, linkToken }: PassSecrets): SharedCredentials {
     return { code, shortCode, url: `${this.config.publicUrl}/p/${linkToken}` };
   }
 

@@ -5,7 +5,7 @@ import type { UnitMember } from '../../../common/access/actor';
 import { Database } from '../../../common/database/database';
 import { bindValues } from '../../../common/database/query-helpers';
 import { Clock } from '../../../ports';
-import { PassCredentials, retryShortCodeCollision } from '../pass-credentials';
+import { generateSecrets, PassCredentials, retryShortCodeCollision } from '../pass-credentials';
 import { assertNoTimeIssue } from '../pass-policy';
 import { PassPublisher } from '../pass-publisher';
 import { buildQuotaReservation, isQuotaViolation, throwQuotaProblem } from '../pass-quota';
@@ -94,12 +94,15 @@ export class PassCreationService {
       createdAt: this.clock.now(),
     };
     try {
-      const [row] = await retryShortCodeCollision(() =>
-        this.insertPass.execute({ ...values, ...this.credentials.generateColumns(estateId) }),
-      );
-      if (!row) return await this.reader.getPass(actor, draft.id);
-      this.publisher.publishUpdate({ id: row.id, estateId, unitId, groupId: null });
-      return this.reader.toPass(actor, row);
+      const pass = await retryShortCodeCollision(async () => {
+        const secrets = generateSecrets();
+        const credentialColumns = this.credentials.generateColumns(estateId, secrets);
+        const [row] = await this.insertPass.execute({ ...values, ...credentialColumns });
+        return row && this.reader.toPass(actor, row, this.credentials.formatSecrets(secrets));
+      });
+      if (!pass) return await this.reader.getPass(actor, draft.id);
+      this.publisher.publishUpdate({ id: pass.id, estateId, unitId, groupId: null });
+      return pass;
     } catch (error) {
       if (!isQuotaViolation(error)) throw error;
       // A repeat of the request that filled the quota is not a further pass.

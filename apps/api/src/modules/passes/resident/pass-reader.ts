@@ -6,7 +6,7 @@ import { Database } from '../../../common/database/database';
 import { requireFound } from '../../../common/errors/problem-error';
 import { Clock } from '../../../ports';
 import { residents } from '../../residents/residents.tables';
-import { PassCredentials } from '../pass-credentials';
+import { PassCredentials, type SharedCredentials } from '../pass-credentials';
 import { buildHouseholdFilter, canManagePass } from '../pass-policy';
 import { passFieldColumns, toPassFields } from '../pass-views';
 import { type PassRow, passes } from '../passes.tables';
@@ -55,13 +55,17 @@ export class PassReader {
     return requireFound(pass, 'Pass');
   }
 
-  toPass(actor: UnitMember, row: ResidentPassRow): Pass {
+  toPass(
+    actor: UnitMember,
+    row: ResidentPassRow,
+    sharedCredentials: SharedCredentials = this.credentials.decryptCredentials(row),
+  ): Pass {
     const now = this.clock.now();
     const fields = toPassFields(row, now);
     const canManage = canManagePass(actor, row);
     return {
       ...fields,
-      ...this.credentials.decryptCredentials(row),
+      ...sharedCredentials,
       doorIds: row.doorIds,
       groupId: row.groupId,
       sharedAt: row.sharedAt?.toISOString() ?? null,
